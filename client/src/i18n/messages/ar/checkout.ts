@@ -1,0 +1,60 @@
+import type { Translation } from '../../translation';
+import type * as english from '../en/checkout';
+
+export const schedule: Translation<typeof english.schedule> = {
+  title: 'اختر الموعد',
+  hint: { day: 'اضغط على يوم لتبدأ', hour: 'اختر حتى {{most}} ساعات متتالية' },
+  lengthen: 'تريد مدة أطول؟ اضغط على آخر يوم.',
+  status: { free: 'متاح', taken: 'محجوز', blackout: 'مغلق', closed: 'غير متاح' },
+  offer: 'عرض',
+  percentOff: 'خصم {{percent}}%',
+  previousWeek: 'الأسبوع السابق',
+  nextWeek: 'الأسبوع التالي',
+  showMonth: '{{month}}: عرض الشهر كاملًا',
+  checkOut: 'الخروج {{end}}',
+  parts: {
+    early: 'فجرًا',
+    morning: 'صباحًا',
+    afternoon: 'ظهرًا وعصرًا',
+    evening: 'مساءً',
+    late: 'بعد منتصف الليل',
+  },
+  noHours: 'لا ساعات متاحة في هذا اليوم. جرّب يومًا آخر.',
+  taken: 'حُجز هذا الموعد للتو',
+  nearest: 'هذه أقرب المواعيد المتاحة:',
+  nothingNear: 'لا يوجد موعد قريب متاح بالمدة نفسها. جرّب تواريخ أخرى.',
+  interrupted: 'لا يمكن أن يتخلل الحجزَ وقت محجوز أو مغلق.',
+};
+
+export const checkout: Translation<typeof english.checkout> = {
+  title: 'إتمام الحجز',
+  payWith: 'طريقة الدفع',
+  useWallet: 'استخدم محفظتي أولًا',
+  balance: 'الرصيد: {{balance}}',
+  walletCovers: 'رصيد محفظتك يغطي المبلغ كله، فلا حاجة إلى دفع آخر.',
+  methods: {
+    card: 'ادفع الآن ويتأكد حجزك فورًا',
+    transfer: 'يتحقق المالك من إيصالك',
+    cash: 'عند الوصول، إن وافق المالك',
+  },
+  accept: 'أوافق على الشروط وسياسة الإلغاء',
+  refundUntil: 'استرداد {{percent}}% حتى {{until}}',
+  nonRefundable: 'لا استرداد عند الإلغاء',
+  readTerms: 'اقرأ الشروط',
+  mustAccept: 'حدد هذا المربع للموافقة على الشروط قبل التأكيد.',
+  confirm: 'أكّد الحجز',
+  confirmAndPay: 'أكّد وادفع',
+  unbookable: 'لا يمكن حجز هذا الموعد',
+  noAnswer: 'انقطع الاتصال قبل وصول الرد. أكّد مرة أخرى، فلن يتكرر الحجز.',
+  alreadyYours: 'سبق أن حجزت هذا الموعد.',
+  chooseAgain: 'اختر موعدًا آخر',
+  changed: {
+    title: 'طرأ تغيير أثناء إتمامك الحجز',
+    cost: 'تغيّر السعر من {{before}} إلى {{after}}.',
+    tiers: 'تغيّرت سياسة الإلغاء.',
+    policy: 'تغيّرت الشروط.',
+    listing: 'حدّث المالك تفاصيل المكان.',
+    review: 'راجع التغيير ثم وافق من جديد.',
+    badge: 'تغيّرت',
+  },
+};

@@ -1,0 +1,117 @@
+import './support/native-form-data';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { Provider } from 'react-redux';
+import { PhotoField } from '../src/components/photos/photo-field';
+import { http } from '../src/lib/http';
+import { languageChosen } from '../src/store/session/slice';
+import { store } from '../src/store/store';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const chosen = (uri) => ({ assets: [{ uri }] });
+const resize = jest.fn().mockReturnThis();
+const saveAsync = jest.fn(async () => ({ uri: 'file:///shrunk.jpg' }));
+const onChange = jest.fn();
+
+// Only a phone's network layer can stream a file from its address, so the request ends here.
+const network = jest.fn(async (config) => ({
+  config,
+  status: 201,
+  headers: {},
+  data: { url: '/photos/new' },
+}));
+http.defaults.adapter = network;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  const image = { width: 3024, height: 4032, saveAsync, release() {} };
+  ImageManipulator.manipulate.mockReturnValue({
+    resize,
+    renderAsync: async () => image,
+    release() {},
+  });
+  File.mockImplementation(() => ({ size: 600_000 }));
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  store.dispatch(languageChosen('en'));
+  render(
+    <Provider store={store}>
+      <PhotoField label="Photos" max={5} value={['/photos/old']} onChange={onChange} />
+    </Provider>,
+  );
+});
+
+async function press(...names) {
+  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+const attached = () =>
+  waitFor(() => expect(onChange).toHaveBeenCalledWith(['/photos/old', '/photos/new']));
+
+test('a camera photo is shrunk to a JPEG, and that file is uploaded', async () => {
+  launchCameraAsync.mockResolvedValue(chosen('file:///camera.heic'));
+  await press('Add photo', 'Take a photo');
+  await attached();
+
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///camera.heic');
+  expect(resize).toHaveBeenCalledWith({ width: 1536, height: 2048 });
+  expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  const [{ data, headers }] = network.mock.lastCall;
+  expect(headers['Content-Type']).toBe('multipart/form-data');
+  expect(data.getParts()).toMatchObject([
+    { fieldName: 'photo', uri: 'file:///shrunk.jpg', type: 'image/jpeg' },
+  ]);
+});
+
+test('the library offers only as many photos as there is room for', async () => {
+  launchImageLibraryAsync.mockResolvedValue(chosen('file:///album.jpg'));
+  await press('Add photo', 'Choose from library');
+  await attached();
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ selectionLimit: 4 }),
+  );
+});
+
+test('with the camera denied, Settings is linked and files still work', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  getDocumentAsync.mockResolvedValue(chosen('file:///scan.png'));
+  await press('Add photo', 'Take a photo', 'Open Settings', 'Choose from files');
+  await attached();
+
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///scan.png');
+});
+
+test('a library that will not open leads to the same ways out', async () => {
+  launchImageLibraryAsync.mockRejectedValue(new Error('User rejected permissions'));
+  await press('Add photo', 'Choose from library');
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('a file still over 5 MB is refused on the phone', async () => {
+  File.mockImplementation(() => ({ size: 5 * 1024 * 1024 + 1 }));
+  launchCameraAsync.mockResolvedValue(chosen('file:///camera.heic'));
+  await press('Add photo', 'Take a photo');
+
+  expect(await screen.findByText(/over 5 MB/)).toBeOnTheScreen();
+  expect(network).not.toHaveBeenCalled();
+});
