@@ -1,0 +1,3 @@
+import './build';
+
+await import(new URL('../server/dist/cli.js', import.meta.url).href);
