@@ -47,12 +47,13 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   mayNotImport(['core/src/**'], ['node:*', 'react*', ...layers('server', 'client')]),
-  mayNotImport(['server/src/models/**'], layers('services', 'controllers', 'routes')),
+  mayNotImport(['server/src/**'], layers('trial')),
+  mayNotImport(['server/src/models/**'], layers('services', 'controllers', 'routes', 'trial')),
   mayNotImport(
     ['server/src/services/**'],
-    ['express', ...layers('controllers', 'routes', 'middleware')],
+    ['express', ...layers('controllers', 'routes', 'middleware', 'trial')],
   ),
-  mayNotImport(['server/src/controllers/**'], layers('routes')),
-  mayNotImport(['server/src/routes/**'], layers('services', 'models')),
+  mayNotImport(['server/src/controllers/**'], layers('routes', 'trial')),
+  mayNotImport(['server/src/routes/**'], layers('services', 'models', 'trial')),
   mayNotImport(['client/src/{components,store,lib}/**'], layers('screens')),
 );

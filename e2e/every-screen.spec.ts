@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { PEOPLE, SAMPLE_AGENTS } from '../server/src/sample/accounts';
-import { addSampleData } from '../server/src/sample/sample-data';
+import { PEOPLE, SAMPLE_AGENTS } from '../server/trial/sample/accounts';
+import { addSampleData } from '../server/trial/sample/sample-data';
 import { signIn, signInCustomer, type Actor } from '../server/test/support/accounts';
 import { bookingRequest, daysAhead } from '../server/test/support/bookings';
 import { ok } from '../server/test/support/client';

@@ -6,7 +6,6 @@ import dotenv from 'dotenv';
 import manifest from '../../package.json' with { type: 'json' };
 import { readSettings, type Settings } from './config/settings';
 import { StartError } from './errors';
-import { addSampleData } from './sample/sample-data';
 import { startServer } from './server';
 import { describeServer } from './services/installation';
 
@@ -53,20 +52,16 @@ async function welcome({ HOST, AGENT_PHONES }: Settings, port: number): Promise<
   for (const { role, phone } of sampleAccounts) console.log(`  ${role.padEnd(9)} ${phone}`);
 }
 
-function announceSampleData(): Promise<unknown> {
-  console.log('First run: adding sample data…');
-  return addSampleData();
-}
-
 async function main(): Promise<void> {
   const { empty, live, help, version } = readFlags();
   if (help) return console.log(HELP);
   if (version) return console.log(manifest.version);
 
   dotenv.config({ quiet: true });
-  const settings = readSettings(process.env, live ? 'live' : 'local');
+  const trial = live ? null : await import('../trial/trial');
+  const settings = readSettings(process.env, trial && trial.STAND_INS);
   const server = await startServer(settings, {
-    addSampleData: empty || live ? undefined : announceSampleData,
+    addSampleData: empty ? undefined : trial?.fillFirstRun,
     webAppFolder: fileURLToPath(new URL('../../client/dist', import.meta.url)),
   });
   // Under npm, one Ctrl+C arrives twice. The exit is for handles that an adapter keeps open.

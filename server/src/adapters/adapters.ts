@@ -5,7 +5,7 @@ import type { NotificationTarget } from '@chalet/core/wire/notifications';
 import Joi from 'joi';
 import { settings } from '../config/settings';
 import { StartError } from '../errors';
-import { localPaymentGateway, type PaymentGateway } from './payment-gateway';
+import type { PaymentGateway } from './payment-gateway';
 
 export interface OtpSender {
   send(phone: string, code: string, language: Language): Promise<void>;
@@ -56,10 +56,9 @@ async function importAdapters(file: string): Promise<Adapters> {
 
 /** Local mode never loads the operator's module: anyone can sign in, so nothing real may happen. */
 export async function loadAdapters(overrides: Adapters = {}): Promise<void> {
-  const { mode, ADAPTERS } = settings;
-  const standard =
-    mode === 'live' && ADAPTERS
-      ? await importAdapters(ADAPTERS)
-      : { paymentGateway: localPaymentGateway };
+  const { trial, ADAPTERS = '' } = settings;
+  const standard = trial
+    ? { paymentGateway: trial.paymentGateway }
+    : await importAdapters(ADAPTERS);
   adapters = { ...standard, ...overrides };
 }

@@ -15,14 +15,3 @@ export interface PaymentGateway {
   /** How an earlier charge ended, taking no money; null if it never arrived. */
   find(charge: Charge): Promise<ChargeResult | null>;
 }
-
-const REFUSED_AMOUNT: Halalas = 1313;
-
-async function decideLocally({ key, amount }: Charge): Promise<ChargeResult> {
-  return amount === REFUSED_AMOUNT
-    ? { status: 'refused' }
-    : { status: 'captured', reference: `local-${key}` };
-}
-
-/** Moves no money. It captures any amount at once, except 13.13. */
-export const localPaymentGateway: PaymentGateway = { charge: decideLocally, find: decideLocally };

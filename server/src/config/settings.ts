@@ -1,14 +1,12 @@
 import path from 'node:path';
 import { parsePhone } from '@chalet/core/input/phone';
-import type { ServerConfig } from '@chalet/core/wire/accounts';
 import Joi from 'joi';
 import { StartError } from '../errors';
-import { SAMPLE_ACCOUNTS } from '../sample/accounts';
-
-export type Mode = ServerConfig['mode'];
+import type { Trial } from './trial';
 
 export interface Settings {
-  mode: Mode;
+  /** Null in live mode. */
+  trial: Trial | null;
   PORT: number;
   HOST: string;
   DATA_DIR: string;
@@ -40,21 +38,16 @@ function checkSecret(secret: string): string {
 
 const text = Joi.string().trim().empty('');
 const number = Joi.number().empty('');
-const requiredWhenLive = text.when('mode', { is: 'live', then: Joi.required() });
-const sampleAgents = SAMPLE_ACCOUNTS.filter(({ role }) => role === 'agent');
+const requiredWhenLive = text.when('trial', { is: null, then: Joi.required() });
 
 const schema = Joi.object<Settings>({
-  mode: Joi.string(),
+  trial: Joi.any(),
   PORT: number.port().default(4000),
   HOST: text.hostname().default('127.0.0.1'),
   DATA_DIR: text.default('data'),
   DATABASE_URL: requiredWhenLive.pattern(/^postgres(ql)?:\/\//),
   DATABASE_POOL_SIZE: number.integer().min(1).default(10),
-  AGENT_PHONES: text
-    .custom(readPhones)
-    .default(({ mode }: Settings) =>
-      mode === 'live' ? [] : sampleAgents.map(({ phone }) => phone),
-    ),
+  AGENT_PHONES: text.custom(readPhones).default(({ trial }: Settings) => trial?.agentPhones ?? []),
   SESSION_SECRET: requiredWhenLive.custom(checkSecret),
   ADAPTERS: requiredWhenLive,
   ADAPTER_TIMEOUT_MS: number.integer().min(1).max(60_000).default(10_000),
@@ -62,16 +55,16 @@ const schema = Joi.object<Settings>({
   RATE_LIMIT_FACTOR: number.positive().default(1),
   LOG_LEVEL: text
     .valid('info', 'warn', 'error', 'silent')
-    .default(({ mode }: Settings) => (mode === 'live' ? 'info' : 'warn')),
+    .default(({ trial }: Settings) => (trial ? 'warn' : 'info')),
 }).messages({
   'any.required': '{#label} is required in live mode',
   'any.custom': '{#label} is not usable: {#error.message}',
   'string.pattern.base': '{#label} must start with postgres://',
 });
 
-export function readSettings(environment: NodeJS.ProcessEnv, mode: Mode): Settings {
+export function readSettings(environment: NodeJS.ProcessEnv, trial: Trial | null): Settings {
   const { value, error } = schema.validate(
-    { ...environment, mode },
+    { ...environment, trial },
     { abortEarly: false, stripUnknown: true, errors: { wrap: { label: false } } },
   );
   if (error) throw new StartError(error.message);

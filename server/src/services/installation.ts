@@ -1,17 +1,22 @@
 import type { ServerConfig } from '@chalet/core/wire/accounts';
 import { adapters } from '../adapters/adapters';
-import { settings, type Mode } from '../config/settings';
+import { settings } from '../config/settings';
 import { queryOne, sql } from '../config/sql';
 import { transaction } from '../config/transaction';
+import type { Trial } from '../config/trial';
 import { StartError } from '../errors';
-import { SAMPLE_ACCOUNTS } from '../sample/accounts';
-import { TRIAL_CODE } from './accounts/codes';
 
 const AGENTS_SHOWN = 2;
+
+type Mode = ServerConfig['mode'];
 
 interface Installation {
   mode: Mode;
   hasSampleData: boolean;
+}
+
+function ownMode(): Mode {
+  return settings.trial ? 'local' : 'live';
 }
 
 function readInstallation(): Promise<Installation | undefined> {
@@ -26,21 +31,21 @@ export function claimDatabase(addSampleData?: () => Promise<unknown>): Promise<v
   return transaction(async () => {
     const isNew = await queryOne(sql`
       INSERT INTO installation (mode, has_sample_data)
-      VALUES (${settings.mode}, ${Boolean(addSampleData)}) ON CONFLICT DO NOTHING RETURNING mode`);
+      VALUES (${ownMode()}, ${Boolean(addSampleData)}) ON CONFLICT DO NOTHING RETURNING mode`);
     if (isNew) await addSampleData?.();
     const madeIn = (await readInstallation())?.mode;
-    if (madeIn !== settings.mode) {
+    if (madeIn !== ownMode()) {
       throw new StartError(
-        `This database was made in ${madeIn} mode and cannot be used in ${settings.mode} mode. Check DATABASE_URL.`,
+        `This database was made in ${madeIn} mode and cannot be used in ${ownMode()} mode. Check DATABASE_URL.`,
       );
     }
   });
 }
 
-async function trialAccounts(): Promise<ServerConfig['sampleAccounts']> {
-  const samples = (await readInstallation())?.hasSampleData ? SAMPLE_ACCOUNTS : [];
+async function trialAccounts({ accounts }: Trial): Promise<ServerConfig['sampleAccounts']> {
+  const samples = (await readInstallation())?.hasSampleData ? accounts : [];
   return [
-    ...samples.filter(({ role }) => role !== 'agent').map(({ role, phone }) => ({ role, phone })),
+    ...samples,
     ...settings.AGENT_PHONES.slice(0, AGENTS_SHOWN).map((phone) => ({
       role: 'agent' as const,
       phone,
@@ -49,12 +54,12 @@ async function trialAccounts(): Promise<ServerConfig['sampleAccounts']> {
 }
 
 export async function describeServer(): Promise<ServerConfig> {
-  const isTrial = settings.mode === 'local';
+  const { trial } = settings;
   return {
-    mode: settings.mode,
+    mode: ownMode(),
     cardPayments: Boolean(adapters.paymentGateway),
     devicePush: Boolean(adapters.pushSender),
-    trialCode: isTrial ? TRIAL_CODE : null,
-    sampleAccounts: isTrial ? await trialAccounts() : [],
+    trialCode: trial && trial.code,
+    sampleAccounts: trial ? await trialAccounts(trial) : [],
   };
 }

@@ -1,9 +1,11 @@
+import { readFileSync } from 'node:fs';
+import { STAND_INS } from '../../trial/stand-ins';
 import { actorOn, newPhone, TEST_AGENT_PHONES, type Actor } from '../support/accounts';
 import { book, bookingRequest, noticesAbout } from '../support/bookings';
 import { ok } from '../support/client';
 import { eventually } from '../support/eventually';
 import { uploadPhoto } from '../support/photos';
-import { startProcess, type ServerProcess } from '../support/process';
+import { deleteTrialFromCommand, startProcess, type ServerProcess } from '../support/process';
 import { startProvider, type Provider } from '../support/provider';
 import { LIVE_SECRET } from '../support/settings';
 import { openSocket } from '../support/socket';
@@ -13,6 +15,7 @@ import { IBAN, unitOnSale } from '../support/units';
 import { ownCluster } from './cluster';
 
 const cluster = ownCluster();
+let releaseFiles: string[];
 let provider: Provider;
 let storage: Storage['env'];
 let servers: ServerProcess[];
@@ -34,6 +37,7 @@ async function newUnit(overrides = {}) {
 beforeAll(async () => {
   [provider, storage] = [await startProvider(), await cluster.newStorage()];
   const env = { ...storage, ...provider.env, SESSION_SECRET: LIVE_SECRET, LOG_LEVEL: 'info' };
+  releaseFiles = deleteTrialFromCommand();
   // Both find the database empty, and migrate it at the same moment.
   servers = await Promise.all([startProcess(env, ['--live']), startProcess(env, ['--live'])]);
   [owner] = await signInMany(1, 'owner');
@@ -41,6 +45,14 @@ beforeAll(async () => {
   customers = await signInMany(50, 'customer');
 });
 afterAll(() => provider.stop());
+
+test('what these servers run on holds neither the fixed code nor a sample account', () => {
+  const release = releaseFiles.map((file) => readFileSync(file, 'utf8')).join();
+  const standIns = [STAND_INS.code, ...STAND_INS.agentPhones];
+  expect(['wrong_code', ...standIns].filter((text) => release.includes(`"${text}"`))).toEqual([
+    'wrong_code',
+  ]);
+});
 
 test('of 50 customers racing for overlapping hours, one wins', async () => {
   const unit = await newUnit({ category: 'pitch' });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { localPaymentGateway } from '../../src/adapters/payment-gateway';
+import { localPaymentGateway } from '../../trial/card-gateway';
 import { query, runScript, sql } from '../../src/config/sql';
 import { openTransaction } from '../../src/config/transaction';
 import { newPhone, signInCustomer, signInOwner, type Actor } from '../support/accounts';

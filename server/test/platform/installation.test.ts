@@ -1,8 +1,11 @@
-import { readSettings, type Mode } from '../../src/config/settings';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { readSettings } from '../../src/config/settings';
 import { query, sql } from '../../src/config/sql';
 import { UserModel } from '../../src/models/user';
 import { startServer, type RunningServer } from '../../src/server';
 import { enrol } from '../../src/services/accounts/users';
+import { STAND_INS } from '../../trial/stand-ins';
 import { newPhone } from '../support/accounts';
 import { TEST_SETTINGS } from '../support/settings';
 import { createStorage, type Storage } from '../support/storage';
@@ -15,10 +18,14 @@ afterEach(async () => {
   await storage.remove();
 });
 
-async function startIn(mode: Mode, addSampleData?: () => Promise<unknown>) {
+async function startIn(mode: 'local' | 'live', addSampleData?: () => Promise<unknown>) {
   await running?.stop();
-  const settings = readSettings({ ...TEST_SETTINGS, ...storage.env }, 'local');
-  running = await startServer({ ...settings, mode }, { addSampleData });
+  const ADAPTERS = path.join(storage.env.DATA_DIR, 'adapters.mjs');
+  writeFileSync(ADAPTERS, 'export const otpSender = { send() {} };');
+  const settings = readSettings({ ...TEST_SETTINGS, ...storage.env, ADAPTERS }, STAND_INS);
+  running = await startServer(mode === 'live' ? { ...settings, trial: null } : settings, {
+    addSampleData,
+  });
 }
 
 test.each([

@@ -13,7 +13,7 @@ beforeAll(async () => {
   provider = await startProvider();
   Object.assign(process.env, provider.env);
   const env = { ...provider.env, RATE_LIMIT_FACTOR: '1', LOG_LEVEL: 'silent' };
-  server = await startTestServer({ mode: 'live', env });
+  server = await startTestServer({ live: true, env });
 });
 afterAll(async () => {
   await server.stop();

@@ -1,4 +1,5 @@
 import { readSettings } from '../../src/config/settings';
+import { STAND_INS } from '../../trial/stand-ins';
 import { LIVE_SECRET } from '../support/settings';
 
 const LIVE = {
@@ -9,23 +10,23 @@ const LIVE = {
 };
 
 test('a trial needs no settings and stays on loopback', () => {
-  const settings = readSettings({ PORT: '', DATABASE_URL: ' ' }, 'local');
+  const settings = readSettings({ PORT: '', DATABASE_URL: ' ' }, STAND_INS);
   expect(settings).toMatchObject({ PORT: 4000, HOST: '127.0.0.1', TRUST_PROXY: 0 });
   expect(settings.DATABASE_URL).toBeUndefined();
   expect(settings.AGENT_PHONES).toHaveLength(2);
 });
 
 test("agents' numbers are read as people type them", () => {
-  expect(readSettings(LIVE, 'live').AGENT_PHONES).toEqual(['+966551234567', '+966557654321']);
+  expect(readSettings(LIVE, null).AGENT_PHONES).toEqual(['+966551234567', '+966557654321']);
 });
 
 test('the sample numbers are never agents in live mode', () => {
-  expect(readSettings({ ...LIVE, AGENT_PHONES: '' }, 'live').AGENT_PHONES).toEqual([]);
+  expect(readSettings({ ...LIVE, AGENT_PHONES: '' }, null).AGENT_PHONES).toEqual([]);
 });
 
 test.each(['DATABASE_URL', 'SESSION_SECRET', 'ADAPTERS'])('live mode needs %s', (name) => {
   for (const missing of [undefined, '']) {
-    expect(() => readSettings({ ...LIVE, [name]: missing }, 'live')).toThrow(
+    expect(() => readSettings({ ...LIVE, [name]: missing }, null)).toThrow(
       `${name} is required in live mode`,
     );
   }
@@ -42,7 +43,7 @@ test.each([
   ['TRUST_PROXY', 'true'],
   ['RATE_LIMIT_FACTOR', '-1'],
 ])('%s=%s is refused by name, without showing the value', (name, value) => {
-  const read = () => readSettings({ ...LIVE, [name]: value }, 'live');
+  const read = () => readSettings({ ...LIVE, [name]: value }, null);
   expect(read).toThrow(new RegExp(`^${name} [^\n]+$`));
   expect(read).not.toThrow(value);
 });

@@ -3,6 +3,7 @@ import pg from 'pg';
 import { openEmbeddedDatabase } from '../../src/config/embedded-database';
 import { readSettings } from '../../src/config/settings';
 import { startServer } from '../../src/server';
+import { STAND_INS } from '../../trial/stand-ins';
 import { signIn } from '../support/accounts';
 import { balanceOf, book, daysAhead } from '../support/bookings';
 import { ok } from '../support/client';
@@ -31,7 +32,7 @@ test.each(RELEASES)('data stored by %s opens whole, and carries on', async (rele
   storage = await createStorage();
   await restore(storage.env, readFileSync(`${FOLDER}/${release}.sql`, 'utf8'));
   const now = () => new Date(at);
-  running = await startServer(readSettings({ ...TEST_SETTINGS, ...storage.env }, 'local'), {
+  running = await startServer(readSettings({ ...TEST_SETTINGS, ...storage.env }, STAND_INS), {
     clock: now,
   });
   const server = { url: `http://127.0.0.1:${running.port}`, clock: { now } };

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { drawPicture, SCENES } from '../../src/sample/pictures/draw-picture';
+import { drawPicture, SCENES } from '../../trial/sample/pictures/draw-picture';
 
 describe.each(SCENES)('the %s picture', (scene) => {
   test('fills its whole frame', async () => {

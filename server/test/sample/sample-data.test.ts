@@ -1,5 +1,5 @@
 import { BOOKING_STATES } from '@chalet/core/wire/bookings';
-import { addSampleData } from '../../src/sample/sample-data';
+import { addSampleData } from '../../trial/sample/sample-data';
 import { signIn } from '../support/accounts';
 import { ok } from '../support/client';
 import { startTestServer } from '../support/server';

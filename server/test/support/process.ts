@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { bundleServer } from '../../bundle';
 import { clientFor } from './client';
@@ -32,14 +32,25 @@ export function runProgram(args: string[], cwd: string, env: Environment) {
   return command;
 }
 
-/** Runs the real command, built from the present source, away from any .env of the developer's. */
-export function runCommand(env: Environment, flags = ['--empty']) {
+function builtCommand() {
   if (!buildFolder) {
     mkdirSync('.cache', { recursive: true });
     buildFolder = mkdtempSync(path.resolve('.cache', 'command-'));
     bundleServer(buildFolder);
   }
-  return runProgram(['cli.js', ...flags], buildFolder, env);
+  return buildFolder;
+}
+
+/** Runs the real command, built from the present source, away from any .env of the developer's. */
+export function runCommand(env: Environment, flags = ['--empty']) {
+  return runProgram(['cli.js', ...flags], builtCommand(), env);
+}
+
+/** Leaves the command as an operator who never wants a trial may. Returns the files that remain. */
+export function deleteTrialFromCommand() {
+  const files = () => readdirSync(builtCommand()).map((name) => path.join(builtCommand(), name));
+  rmSync(files().find((file) => path.basename(file).startsWith('trial-')));
+  return files();
 }
 
 /** A server in a process of its own, once it is listening. */

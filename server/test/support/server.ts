@@ -1,16 +1,17 @@
 import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
-import { readSettings, type Mode } from '../../src/config/settings';
+import { readSettings } from '../../src/config/settings';
 import { JOBS } from '../../src/jobs/list';
 import { runJob } from '../../src/jobs/runner';
 import { startServer, type ServerOptions } from '../../src/server';
+import { STAND_INS } from '../../trial/stand-ins';
 import { clientFor } from './client';
 import { TEST_SETTINGS } from './settings';
 import { createStorage } from './storage';
 
 export interface TestServerOptions extends Omit<ServerOptions, 'clock'> {
   env?: Record<string, string | undefined>;
-  mode?: Mode;
+  live?: boolean;
   /** Sweep on a timer, as the product does. Otherwise only at the start and on `sweep()`. */
   sweeps?: boolean;
 }
@@ -44,19 +45,14 @@ async function sweep() {
 }
 
 /** The real server, in this process, on a free loopback port and a database of its own. */
-export async function startTestServer({
-  env,
-  mode = 'local',
-  sweeps,
-  ...options
-}: TestServerOptions = {}) {
+export async function startTestServer({ env, live, sweeps, ...options }: TestServerOptions = {}) {
   const storage = await createStorage();
   const clock = movableClock();
 
   async function start(changed?: TestServerOptions['env']) {
     // Read as local, so that live mode can be tested on the embedded database too.
     const given = { ...TEST_SETTINGS, ...storage.env, ...env, ...changed };
-    const settings = { ...readSettings(given, 'local'), mode };
+    const settings = { ...readSettings(given, STAND_INS), trial: live ? null : STAND_INS };
     const sweepEveryMs = sweeps ? undefined : NEVER_MS;
     const started = await startServer(settings, { sweepEveryMs, ...options, clock: clock.now });
     await sweep(); // Lets the start-up sweep end before the test moves the clock.

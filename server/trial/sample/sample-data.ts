@@ -1,7 +1,7 @@
 import { riyadhDay } from '@chalet/core/riyadh-time';
 import { subDays } from 'date-fns/subDays';
-import { atTime, now } from '../config/clock';
-import { markNotificationsRead } from '../services/notifications/inbox';
+import { atTime, now } from '../../src/config/clock';
+import { markNotificationsRead } from '../../src/services/notifications/inbox';
 import { bookingStories } from './booking-stories';
 import { supportStories } from './support-stories';
 import { minutesLater, playUntilNow, type Story } from './timeline';

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { atTime, now } from '../config/clock';
-import { completeStays, expireHolds } from '../services/bookings/deadlines';
-import { advanceReplyClocks } from '../services/tickets/deadlines';
+import { atTime, now } from '../../src/config/clock';
+import { completeStays, expireHolds } from '../../src/services/bookings/deadlines';
+import { advanceReplyClocks } from '../../src/services/tickets/deadlines';
 
 /** Yields the time at which it wants to go on. */
 export type Story = AsyncGenerator<Date, void>;

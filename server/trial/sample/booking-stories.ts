@@ -1,7 +1,7 @@
-import { cancelBooking } from '../services/bookings/cancel';
-import { confirmBooking, rejectBooking } from '../services/bookings/decisions';
-import { startTransfer } from '../services/bookings/transfer';
-import { addReview } from '../services/reviews/reviews';
+import { cancelBooking } from '../../src/services/bookings/cancel';
+import { confirmBooking, rejectBooking } from '../../src/services/bookings/decisions';
+import { startTransfer } from '../../src/services/bookings/transfer';
+import { addReview } from '../../src/services/reviews/reviews';
 import { book, bookByTransfer, bookedAhead, dayAt, type Stay } from './stays';
 import { minutesLater, type Story } from './timeline';
 import type { World } from './world';

@@ -26,6 +26,3 @@ export const SAMPLE_AGENTS: [SampleAccount, SampleAccount] = [
   { role: 'agent', phone: '+966500000091', name: 'ريم الحربي', language: 'ar' },
   { role: 'agent', phone: '+966500000092', name: 'Yousef Nasser', language: 'en' },
 ];
-
-/** Those offered on the sign-in screen. */
-export const SAMPLE_ACCOUNTS: SampleAccount[] = [PEOPLE.noura, PEOPLE.faisal, ...SAMPLE_AGENTS];

@@ -1,11 +1,11 @@
 import { riyadhHour } from '@chalet/core/riyadh-time';
 import type { ThreadRequest, Topic, Wanted } from '@chalet/core/wire/threads';
-import { now } from '../config/clock';
-import { openThread } from '../services/threads/open';
-import { sendMessage } from '../services/threads/send';
-import { reportOverdueReceipts } from '../services/tickets/deadlines';
-import { giveFeedback, resolveTicket } from '../services/tickets/resolve';
-import { creditTicket } from '../services/tickets/settle';
+import { now } from '../../src/config/clock';
+import { openThread } from '../../src/services/threads/open';
+import { sendMessage } from '../../src/services/threads/send';
+import { reportOverdueReceipts } from '../../src/services/tickets/deadlines';
+import { giveFeedback, resolveTicket } from '../../src/services/tickets/resolve';
+import { creditTicket } from '../../src/services/tickets/settle';
 import type { PersonKey } from './accounts';
 import type { Scene } from './pictures/draw-picture';
 import { SETTLED, type Settled } from './settled-complaints';
