@@ -66,7 +66,10 @@ export default {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: BRAND }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND, defaultChannel: 'default' },
+    ],
     // The app mirrors itself by its own language, which may differ from the phone's.
     ['expo-localization', { supportsRTL: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: MAP_KEY }],
