@@ -1,6 +1,7 @@
 import { createHmac, createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import stableStringify from 'safe-stable-stringify';
 import { settings } from './settings';
 
 /** A KeyObject, because jsonwebtoken verifies some 40 times faster with one than with a string. */
@@ -20,9 +21,9 @@ export function loadSecret(): void {
   secret = createSecretKey(settings.SESSION_SECRET ?? generatedSecret(), 'utf8');
 }
 
-/** A hash that cannot be made, or searched by guessing, without the secret. */
+/** A hash that cannot be made, or searched by guessing, without the secret. Key order is ignored. */
 export function keyedHash(purpose: string, ...parts: unknown[]): Buffer {
   return createHmac('sha256', secret)
-    .update(JSON.stringify([purpose, ...parts]))
+    .update(stableStringify([purpose, ...parts]))
     .digest();
 }

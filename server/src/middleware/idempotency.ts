@@ -7,10 +7,18 @@ import type { AdmittedCall } from '../controllers/call';
 import { CODE_LIFE_MINUTES } from '../services/accounts/codes';
 import { findAnswer, storeAnswer, type KeyedRequest } from '../services/stored-answers';
 
+export type { KeyedRequest };
+
 const KEPT_MINUTES = 24 * 60;
 
-/** Produces the JSON text of an answer. */
-type Work = () => Promise<string>;
+interface Outcome {
+  /** What a repeat is answered from. */
+  kept: string;
+  /** The answer's JSON text. A repeat has none. */
+  json?: string;
+}
+
+type Work = () => Promise<Outcome>;
 
 /** Keys are private to their sender, who before signing in is known by their phone number. */
 export function readIdempotencyKey(
@@ -34,33 +42,33 @@ export function readIdempotencyKey(
  * pays for one extra statement and no look-up. A repeat is refused by the work or collides on the
  * key; either way it rolls back and gets the first one's answer.
  */
-export async function onceAtomically(request: KeyedRequest, work: Work): Promise<string> {
+export async function onceAtomically(request: KeyedRequest, work: Work): Promise<Outcome> {
   try {
     return await transaction(async () => {
-      const answer = await work();
-      storeAnswer(request, answer);
-      return answer;
+      const outcome = await work();
+      storeAnswer(request, outcome.kept);
+      return outcome;
     });
   } catch (error) {
-    const earlier = await findAnswer(request);
-    if (earlier === undefined) throw error;
-    return earlier;
+    const kept = await findAnswer(request);
+    if (kept === undefined) throw error;
+    return { kept };
   }
 }
 
-const underWay = new Map<string, Promise<string>>();
+const underWay = new Map<string, Promise<Outcome>>();
 
 /**
  * For work that cannot share a transaction with its key. It runs again only after a crash or at
  * the same moment on another server, and must be safe if it does.
  */
-export async function onceInTurn(request: KeyedRequest, work: Work): Promise<string> {
+export async function onceInTurn(request: KeyedRequest, work: Work): Promise<Outcome> {
   const key = request.keyHash.toString('base64');
   const turn = Promise.allSettled([underWay.get(key)]).then(async () => {
-    const earlier = await findAnswer(request);
-    if (earlier !== undefined) return earlier;
-    const answer = await work();
-    return onceAtomically(request, async () => answer);
+    const kept = await findAnswer(request);
+    if (kept !== undefined) return { kept };
+    const outcome = await work();
+    return onceAtomically(request, async () => outcome);
   });
   underWay.set(key, turn);
   try {

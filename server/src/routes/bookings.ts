@@ -5,6 +5,7 @@ import { reasonRequest } from '../schemas/fields';
 import { route, type Route } from './route';
 
 const DECIDERS = ['owner', 'agent'] as const;
+const reread = bookings.show;
 
 export const bookingRoutes: Route[] = [
   route('GET /units/:id/availability', 'List a unit’s slots', 'anyone', bookings.availability, {
@@ -13,6 +14,7 @@ export const bookingRoutes: Route[] = [
   route('POST /bookings', 'Book a unit', ['customer'], bookings.create, {
     input: schemas.bookingRequest,
     status: 201,
+    reread,
   }),
   route('GET /bookings', 'List bookings', ['customer', 'owner'], bookings.list, {
     input: schemas.bookingsQuery,
@@ -24,23 +26,38 @@ export const bookingRoutes: Route[] = [
 
   route('POST /bookings/:id/pay', 'Pay by card', ['customer'], bookings.pay, {
     ownTransactions: true,
+    reread,
   }),
   route('POST /bookings/:id/method', 'Pay another way', ['customer'], bookings.method, {
     input: schemas.methodRequest,
+    reread,
   }),
-  route('POST /bookings/:id/transfer', 'Start a bank transfer', ['customer'], bookings.transfer),
+  route('POST /bookings/:id/transfer', 'Start a bank transfer', ['customer'], bookings.transfer, {
+    reread,
+  }),
   route('POST /bookings/:id/receipt', 'Send the receipt', ['customer'], bookings.receipt, {
     input: schemas.receiptRequest,
+    reread,
   }),
 
-  route('POST /bookings/:id/confirm', 'Accept a transfer or cash', DECIDERS, bookings.confirm),
+  route('POST /bookings/:id/confirm', 'Accept a transfer or cash', DECIDERS, bookings.confirm, {
+    reread,
+  }),
   route('POST /bookings/:id/reject', 'Reject a transfer or cash', DECIDERS, bookings.reject, {
     input: reasonRequest,
+    reread,
   }),
-  route('POST /bookings/:id/cash-received', 'Mark cash received', ['owner'], bookings.cashReceived),
+  route(
+    'POST /bookings/:id/cash-received',
+    'Mark cash received',
+    ['owner'],
+    bookings.cashReceived,
+    { reread },
+  ),
 
   route('GET /bookings/:id/refund', 'Quote the refund', ['customer'], bookings.refund),
   route('POST /bookings/:id/cancel', 'Cancel a booking', ['customer'], bookings.cancel, {
     input: schemas.cancelRequest,
+    reread,
   }),
 ];

@@ -1,6 +1,7 @@
 import * as cases from '../controllers/cases';
 import * as desk from '../controllers/desk';
 import * as replies from '../controllers/saved-replies';
+import { detail as reread } from '../controllers/threads';
 import {
   assignRequest,
   creditRequest,
@@ -14,7 +15,9 @@ import { route, type Route } from './route';
 
 export const deskRoutes: Route[] = [
   route('GET /agent/queue', 'List or search tickets', ['agent'], desk.queue, { input: queueQuery }),
-  route('POST /agent/queue/next', 'Take the most pressing ticket', ['agent'], desk.next),
+  route('POST /agent/queue/next', 'Take the most pressing ticket', ['agent'], desk.next, {
+    reread,
+  }),
   route('GET /agent/counts', 'Count the work that waits', ['agent'], desk.counts),
   route('GET /agent/agents', 'List the agents', ['agent'], desk.agents),
   route('GET /agent/figures', "Read support's figures", ['agent'], desk.figures, {
@@ -27,7 +30,7 @@ export const deskRoutes: Route[] = [
     'Take, hand over or release a ticket',
     ['agent'],
     cases.assign,
-    { input: assignRequest },
+    { input: assignRequest, reread },
   ),
   route('POST /threads/:id/credit', "Credit the customer's wallet", ['agent'], cases.credit, {
     input: creditRequest,
@@ -37,10 +40,11 @@ export const deskRoutes: Route[] = [
     "Cancel for the owner's fault",
     ['agent'],
     cases.cancelBooking,
-    { input: reasonRequest },
+    { input: reasonRequest, reread },
   ),
   route('POST /threads/:id/resolve', 'Resolve a ticket', ['agent'], cases.resolve, {
     input: resolveRequest,
+    reread,
   }),
 
   route('GET /agent/follow-ups', 'List poor reviews to follow up', ['agent'], desk.followUps, {

@@ -18,6 +18,11 @@ interface RouteOptions<Input> {
    * controller that calls an adapter, which then has to be safe to run twice.
    */
   ownTransactions?: true;
+  /**
+   * Reads the record afresh for a repeat of the POST. A stored copy would go out of date, and
+   * would keep the details of a party who has since deleted their account.
+   */
+  reread?: (call: Call) => Promise<{ id: string }>;
 }
 
 export interface Route extends RouteOptions<unknown> {

@@ -4,7 +4,12 @@ import { isId } from '../config/ids';
 import { FileAnswer, type AdmittedCall, type Call } from '../controllers/call';
 import { notFound } from '../errors';
 import { readJson, readQuery, readUpload } from '../middleware/body';
-import { onceAtomically, onceInTurn, readIdempotencyKey } from '../middleware/idempotency';
+import {
+  onceAtomically,
+  onceInTurn,
+  readIdempotencyKey,
+  type KeyedRequest,
+} from '../middleware/idempotency';
 import { languageOf } from '../middleware/language';
 import { limitAccount, limitAddress } from '../middleware/rate-limit';
 import { admit } from '../middleware/session';
@@ -39,15 +44,22 @@ function sendJson(route: Route, response: Response, json: string): void {
   response.status(json ? (route.status ?? 200) : 204).end(json);
 }
 
+async function answerOnce(route: Route, call: AdmittedCall, key: KeyedRequest): Promise<string> {
+  const { controller, reread, ownTransactions } = route;
+  const once = ownTransactions ? onceInTurn : onceAtomically;
+  const { json, kept } = await once(key, async () => {
+    const answer = (await controller(call)) as { id: string } | undefined;
+    const json = toJson(answer);
+    return { json, kept: reread && answer ? answer.id : json };
+  });
+  return json ?? (reread && kept ? toJson(await reread({ ...(call as Call), id: kept })) : kept);
+}
+
 async function serve(route: Route, request: Request, response: Response): Promise<void> {
   response.setHeader('Date', now().toUTCString()); // The app trusts it over the phone's clock.
   const call = await check(route, request, response);
   const keyed = route.method === 'POST' && readIdempotencyKey(request, call);
-  if (keyed) {
-    const once = route.ownTransactions ? onceInTurn : onceAtomically;
-    const json = await once(keyed, async () => toJson(await route.controller(call)));
-    return sendJson(route, response, json);
-  }
+  if (keyed) return sendJson(route, response, await answerOnce(route, call, keyed));
   const answer = await route.controller(call);
   if (answer instanceof FileAnswer) {
     return response.sendFile(answer.path, { dotfiles: 'allow', headers: answer.headers });

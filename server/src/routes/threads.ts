@@ -9,11 +9,14 @@ import {
 } from '../schemas/threads';
 import { route, type Route } from './route';
 
+const reread = threads.detail;
+
 export const threadRoutes: Route[] = [
   route('POST /threads', 'Raise a ticket, or ask an owner', ROLES, threads.open, {
     input: threadRequest,
     status: 201,
     rate: 'message',
+    reread,
   }),
   route('GET /threads', 'List your tickets and inquiries', ROLES, threads.list, {
     input: threadsQuery,
@@ -29,12 +32,13 @@ export const threadRoutes: Route[] = [
   }),
   route('POST /threads/:id/read', 'Mark a thread as read', ROLES, threads.markRead, {
     rate: 'read',
+    reread,
   }),
   route(
     'POST /threads/:id/feedback',
     'Say if it was solved',
     ['customer', 'owner'],
     threads.feedback,
-    { input: feedbackRequest },
+    { input: feedbackRequest, reread },
   ),
 ];

@@ -12,6 +12,8 @@ import {
 } from '../schemas/units';
 import { route, type Route } from './route';
 
+const reread = units.detail;
+
 export const unitRoutes: Route[] = [
   route('GET /units', 'Search the units on sale', 'anyone', units.search, { input: unitSearch }),
   route('GET /units/:id', 'Read a unit', 'guest-or-user', units.detail),
@@ -25,10 +27,11 @@ export const unitRoutes: Route[] = [
   route('POST /units', 'Submit a unit', ['owner'], units.create, {
     input: unitRequest,
     status: 201,
+    reread,
   }),
   route('PATCH /units/:id', 'Edit a unit', ['owner'], units.edit, { input: unitChange }),
-  route('POST /units/:id/hide', 'Take a unit off sale', ['owner'], units.hide),
-  route('POST /units/:id/show', 'Show a hidden unit again', ['owner'], units.show),
+  route('POST /units/:id/hide', 'Take a unit off sale', ['owner'], units.hide, { reread }),
+  route('POST /units/:id/show', 'Show a hidden unit again', ['owner'], units.show, { reread }),
   route('DELETE /units/:id', 'Delete a unit with no bookings to come', ['owner'], units.remove),
 
   route('POST /offers', 'Add an offer', ['owner'], offers.create, {
@@ -41,8 +44,11 @@ export const unitRoutes: Route[] = [
   route('GET /agent/approvals', 'List the units to decide', ['agent'], units.approvals, {
     input: pageQuery,
   }),
-  route('POST /units/:id/approve', 'Approve a unit and its owner', ['agent'], units.approve),
+  route('POST /units/:id/approve', 'Approve a unit and its owner', ['agent'], units.approve, {
+    reread,
+  }),
   route('POST /units/:id/send-back', 'Send a unit back', ['agent'], units.sendBack, {
     input: reasonRequest,
+    reread,
   }),
 ];

@@ -18,7 +18,10 @@ import { unitOnSale } from '../support/units';
 const gateway = scriptedGateway();
 let server: TestServer;
 beforeAll(async () => {
-  server = await startTestServer({ adapters: { paymentGateway: gateway.adapter } });
+  server = await startTestServer({
+    adapters: { paymentGateway: gateway.adapter },
+    env: { LOG_LEVEL: 'silent' },
+  });
 });
 afterAll(() => server.stop());
 

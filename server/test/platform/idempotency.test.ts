@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { localPaymentGateway } from '../../trial/card-gateway';
 import { query, runScript, sql } from '../../src/config/sql';
 import { openTransaction } from '../../src/config/transaction';
+import { localPaymentGateway } from '../../trial/card-gateway';
 import { newPhone, signInCustomer, signInOwner, type Actor } from '../support/accounts';
 import { book, bookingRequest } from '../support/bookings';
 import { ok, type Answer } from '../support/client';
 import { photoForm, plainImage } from '../support/photos';
 import { startTestServer, type TestServer } from '../support/server';
-import { unitOnSale, unitRequest } from '../support/units';
+import { IBAN, unitOnSale, unitRequest } from '../support/units';
 
 const charge = jest.fn(async (asked) => {
   expect(openTransaction()).toBeUndefined();
@@ -51,6 +51,32 @@ test('a repeated booking is returned, not refused as taken by itself', async () 
   const request = bookingRequest(unit);
   await sameEveryTime(() => customer.post('/bookings', request, key));
   expect(ok(await customer.get('/bookings')).items).toHaveLength(1);
+});
+
+test('the order of the fields does not make it another request', async () => {
+  const reversed = (record) => Object.fromEntries(Object.entries(record).reverse());
+  const request = unitRequest();
+  const again = reversed({ ...request, cancelTiers: request.cancelTiers.map(reversed) });
+  const unit = ok(await owner.post('/units', request, key));
+  expect(ok(await owner.post('/units', again, key))).toEqual(unit);
+});
+
+test('a repeat shows the record as it is now, without a party who has left', async () => {
+  const { unit, owner } = await unitOnSale(server);
+  const customer = await signInCustomer(server);
+  const { id } = await book(customer, unit, { method: 'transfer' });
+  const inquiry = { kind: 'inquiry', ownerGroupId: unit.ownerGroupId, text: 'Is it heated?' };
+  const transfer = async () => ok(await customer.post(`/bookings/${id}/transfer`, {}, key));
+  const ask = async () => ok(await customer.post('/threads', inquiry, { 'Idempotency-Key': 'q' }));
+  expect([(await transfer()).bank.iban, (await ask()).ownerName]).toEqual([
+    IBAN,
+    unit.owner.legalName,
+  ]);
+
+  ok(await customer.post(`/bookings/${id}/cancel`));
+  ok(await owner.delete('/me'));
+  expect(await transfer()).toMatchObject({ id, state: 'cancelled', bank: null });
+  expect((await ask()).ownerName).toBeNull();
 });
 
 test('a repeated payment reaches the gateway once', async () => {
