@@ -50,6 +50,16 @@ describe('the reply clock', () => {
   const resolved = [raised, [1, 'resolved']];
 
   test.each([
+    ['during their wait does not lengthen it', 20, 26],
+    ['after their wait starts a new one', 30, 54],
+  ])('chasing a silent owner %s', (_name, chasedAt, backAt) => {
+    const facts = complaint('access');
+    const clock = play(facts, ...ownerAsked, [chasedAt, 'agent_asked_owner']);
+    const turns = [backAt - 0.01, backAt].map((at) => clockAt(clock, facts, hour(at)).turn);
+    expect(turns).toEqual(['owner', 'support']);
+  });
+
+  test.each([
     ['a new ticket', [raised], 'support', 24],
     ['a second message', [raised, [5, 'requester_wrote']], 'support', 24],
     ['the owner asked before any reply', [raised, [1, 'agent_asked_owner']], 'support', 24],

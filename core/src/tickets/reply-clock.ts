@@ -95,17 +95,12 @@ function changeBy(event: ClockEvent, clock: ReplyClock, at: Date): Partial<Reply
   const owedSince = clock.owedSince ?? at;
   if (event === 'requester_wrote') return { owedSince, requesterUnanswered: true };
   if (event === 'owner_wrote') return { owedSince, ownerAskedAt: null };
-  if (event === 'agent_asked_owner') {
-    return { ownerAskedAt: at, ...(clock.requesterUnanswered ? {} : NOTHING_OWED) };
-  }
-  // An owner whose silence has run out gets a new wait, or the ticket would come straight back.
+  // Only an owner whose silence has run out gets a new wait, or the ticket would come straight back.
   const ownerSilenceEnd = clock.ownerAskedAt && silenceEndsAt(clock, clock.urgency);
-  return {
-    ...NOTHING_OWED,
-    requesterUnanswered: false,
-    requesterAskedAt: at,
-    ownerAskedAt: ownerSilenceEnd && ownerSilenceEnd <= at ? at : clock.ownerAskedAt,
-  };
+  const ownerAskedAt = ownerSilenceEnd && ownerSilenceEnd <= at ? at : clock.ownerAskedAt;
+  return event === 'agent_asked_owner'
+    ? { ownerAskedAt: ownerAskedAt ?? at, ...(clock.requesterUnanswered ? {} : NOTHING_OWED) }
+    : { ...NOTHING_OWED, requesterUnanswered: false, requesterAskedAt: at, ownerAskedAt };
 }
 
 export function clockAfter(
