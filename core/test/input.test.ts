@@ -36,6 +36,10 @@ describe('phones', () => {
     expect(parsePhone('966123456')).toEqual(accepted('+966966123456'));
   });
 
+  test('after the country code, any nine digits are a number', () => {
+    expect(parsePhone('+966012345678')).toEqual(accepted('+966012345678'));
+  });
+
   test.each([
     ['+971501234567', /Only Saudi/],
     ['00971501234567', /Only Saudi/],

@@ -8,8 +8,7 @@ function nationalPart(typed: string): string {
   return ungrouped(typed)
     .replace(/^(\d+)\+$/, '+$1') // An Arabic keyboard can leave the plus at the far end.
     .replace(/^00/, '+')
-    .replace(/^(\+966|966(?=\d{9}))/, '')
-    .replace(/^0/, '');
+    .replace(/^(\+966|966(?=\d{9}))(0(?=\d{9}))?|^0/, '');
 }
 
 export function parsePhone(typed: string): Parsed<string> {

@@ -16,6 +16,7 @@ export const accountRoutes: Route[] = [
     input: schemas.profileRequest,
   }),
   route('POST /auth/sign-out', 'End this session', 'signed-in', accounts.endSession, {
+    rate: 'read', // Someone who has used up their writes must still be able to leave.
     ownTransactions: true,
   }),
   route('GET /me', 'Read your account', 'signed-in', accounts.show),

@@ -22,8 +22,10 @@ export const queueQuery = Joi.object<QueueQuery & Paging>({
 export const assignRequest = Joi.object<AssignRequest>({ assigneeId: id.allow(null).required() });
 
 export const creditRequest = Joi.object<Credit>({
-  amount: amount({ min: 0 }).required(),
-  walletPart: amount({ min: 0 }).default(0),
+  amount: amount({ min: 0 }).required().description('Riyals: the breach credit.'),
+  walletPart: amount({ min: 0 })
+    .default(0)
+    .description('Riyals of the wallet part to give back, on top of `amount`.'),
   reason: text(LIMITS.reasonLength).required(),
 });
 

@@ -1,7 +1,7 @@
 import { signInOwner } from '../support/accounts';
 import { act, balanceOf, book, bookingRequest, fundWallet, reread } from '../support/bookings';
 import { ok } from '../support/client';
-import { addOffer, unitOnSale } from '../support/units';
+import { addOffer, unitOnSale, unitRequest } from '../support/units';
 import { DAY, refusalOf, riyadh, useScene } from './scene';
 
 const scene = useScene();
@@ -122,12 +122,15 @@ describe('bad input names its cause and changes nothing', () => {
     expect(ok(await customer.get('/activity')).items).toEqual([]);
   });
 
-  test('a hidden unit, or one that does not exist', async () => {
+  test('a hidden unit, or one that customers never saw', async () => {
     const { unit, owner, customer } = await scene();
     ok(await owner.post(`/units/${unit.id}/hide`));
     const request = bookingRequest(unit, { day: DAY });
     expect(refusalOf(await customer.post('/bookings', request))).toBe('409 unit_unavailable');
-    expect((await customer.post('/bookings', { ...request, unitId: 'x' })).status).toBe(404);
+    const pending = ok(await owner.post('/units', unitRequest()));
+    for (const unitId of [pending.id, 'x']) {
+      expect((await customer.post('/bookings', { ...request, unitId })).status).toBe(404);
+    }
   });
 
   test('a transfer to an owner with no bank details', async () => {

@@ -105,6 +105,7 @@ describe('rate limits', () => {
     expect(body.error.code).toBe('too_fast');
     expect(Number(headers.get('Retry-After'))).toBeGreaterThan(0);
     expect((await hasty.get('/me')).status).toBe(200);
+    expect((await hasty.post('/auth/sign-out')).status).toBe(204);
     expect((await calm.patch('/me', {})).status).toBe(200);
   });
 

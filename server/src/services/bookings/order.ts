@@ -3,7 +3,7 @@ import { quoteBooking, type Quote } from '@chalet/core/booking/price';
 import { checkPeriod, type Period } from '@chalet/core/booking/slots';
 import type { Halalas } from '@chalet/core/money';
 import type { BookingRequest } from '@chalet/core/wire/bookings';
-import { conflict, invalid, type ApiError } from '../../errors';
+import { conflict, invalid, notFound, type ApiError } from '../../errors';
 import { wordSum } from '../wording';
 import { requireMethod } from './method';
 import type { Sale } from './sale';
@@ -20,7 +20,8 @@ export function slotTaken(): ApiError {
 
 /** Returns how many days or hours the order takes. */
 function requireFreeTime(order: Order, sale: Sale, at: Date): number {
-  if (sale.status !== 'active') {
+  if (sale.status === 'pending') throw notFound();
+  if (sale.status === 'hidden') {
     throw conflict('unit_unavailable', {
       en: 'This unit is not open for booking at the moment.',
       ar: 'هذه الوحدة غير متاحة للحجز حاليًا.',
