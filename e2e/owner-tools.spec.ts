@@ -104,6 +104,10 @@ test('a unit that is sent back shows the reason, and returns to the agent when s
   await button(owner, 'Save').click();
   await button(agent, /Palm Chalet/).click();
   await expect(agent.getByText('A heated pool.')).toBeVisible();
+
+  await button(owner, /^Hide/).click();
+  await expect(agent.getByText('no longer waiting for approval')).toBeVisible();
+  await expect(button(agent, 'Approve')).toHaveCount(0);
 });
 
 test('the editor names each fault, and keeps what was typed through a restart', async ({

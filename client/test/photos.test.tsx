@@ -1,5 +1,5 @@
 import './support/native-form-data';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -8,7 +8,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, ActionSheetIOS, Linking, Modal, Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { PhotoField } from '../src/components/photos/photo-field';
 import { http } from '../src/lib/http';
@@ -59,8 +59,21 @@ beforeEach(() => {
   );
 });
 
-async function press(...names) {
-  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
+const systemSheets = [];
+ActionSheetIOS.showActionSheetWithOptions = (...shown) => void systemSheets.push(shown);
+
+async function choose(name) {
+  if (Platform.OS !== 'ios') return fireEvent.press(await screen.findByRole('button', { name }));
+  await waitFor(() => expect(systemSheets).toHaveLength(1));
+  // It would be left on screen by the picker that opens over it.
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  const [{ options }, onChosen] = systemSheets.pop();
+  await act(async () => onChosen(options.indexOf(name)));
+}
+
+async function addPhoto(...choices) {
+  fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+  for (const name of choices) await choose(name);
 }
 
 const attached = () =>
@@ -68,7 +81,7 @@ const attached = () =>
 
 test('a camera photo is shrunk to a JPEG, and that file is uploaded', async () => {
   launchCameraAsync.mockResolvedValue(chosen('file:///camera.heic'));
-  await press('Add photo', 'Take a photo');
+  await addPhoto('Take a photo');
   await attached();
 
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///camera.heic');
@@ -83,7 +96,7 @@ test('a camera photo is shrunk to a JPEG, and that file is uploaded', async () =
 
 test('the library offers only as many photos as there is room for', async () => {
   launchImageLibraryAsync.mockResolvedValue(chosen('file:///album.jpg'));
-  await press('Add photo', 'Choose from library');
+  await addPhoto('Choose from library');
   await attached();
   expect(launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ selectionLimit: 4 }),
@@ -93,7 +106,8 @@ test('the library offers only as many photos as there is room for', async () => 
 test('with the camera denied, Settings is linked and files still work', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   getDocumentAsync.mockResolvedValue(chosen('file:///scan.png'));
-  await press('Add photo', 'Take a photo', 'Open Settings', 'Choose from files');
+  await addPhoto('Take a photo', 'Open Settings');
+  await addPhoto('Take a photo', 'Choose from files');
   await attached();
 
   expect(launchCameraAsync).not.toHaveBeenCalled();
@@ -103,15 +117,18 @@ test('with the camera denied, Settings is linked and files still work', async ()
 
 test('a library that will not open leads to the same ways out', async () => {
   launchImageLibraryAsync.mockRejectedValue(new Error('User rejected permissions'));
-  await press('Add photo', 'Choose from library');
-  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  await addPhoto('Choose from library', 'Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test('a file still over 5 MB is refused on the phone', async () => {
+test('a file still over 5 MB is refused on the phone, and VoiceOver says so', async () => {
   File.mockImplementation(() => ({ size: 5 * 1024 * 1024 + 1 }));
   launchCameraAsync.mockResolvedValue(chosen('file:///camera.heic'));
-  await press('Add photo', 'Take a photo');
+  await addPhoto('Take a photo');
 
   expect(await screen.findByText(/over 5 MB/)).toBeOnTheScreen();
   expect(network).not.toHaveBeenCalled();
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[expect.stringContaining('over 5 MB')]] : [],
+  );
 });

@@ -92,6 +92,7 @@ export function Composer({
       ref={inputRef}
       hideLabel
       multiline
+      scrollEnabled
       label={label ?? t('support.message')}
       placeholder={placeholder ?? t('support.writeMessage')}
       value={reply.text}
@@ -99,7 +100,7 @@ export function Composer({
       onKeyPress={sendOnShortcut}
       aria-invalid={Boolean(textProblem)}
       className={cn(!tools && 'flex-1')}
-      inputClassName="max-h-36 min-h-0 web:[field-sizing:content]"
+      inputClassName="max-h-36 min-h-0"
     />
   );
 

@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cn } from '../../lib/cn';
+import { useAnnouncement } from '../../lib/use-announcement';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -23,6 +24,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" aria-live="polite" variant="small" className="text-danger">

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cn } from '../../lib/cn';
 import { failureOf } from '../../lib/failure';
+import { useAnnouncement } from '../../lib/use-announcement';
 import { useOnline } from '../../store/hooks';
 import { Button } from './button';
 import { Icon } from './icon';
@@ -41,6 +42,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { t } = useTranslation();
   const colors = TONES[tone];
+  useAnnouncement(tone === 'danger' ? (text ?? title) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

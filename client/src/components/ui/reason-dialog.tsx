@@ -1,10 +1,6 @@
-import { parseText } from '@chalet/core/input/text';
-import { LIMITS } from '@chalet/core/limits';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, type ConfirmDialogProps } from './confirm-dialog';
-import { FormError, FormField, submitter } from './form';
+import { useReasonForm } from './use-reason-form';
 
 interface ReasonDialogProps extends Omit<ConfirmDialogProps, 'onConfirm' | 'loading' | 'error'> {
   placeholder?: string;
@@ -12,32 +8,21 @@ interface ReasonDialogProps extends Omit<ConfirmDialogProps, 'onConfirm' | 'load
   onConfirm: (reason: string) => Promise<unknown>;
 }
 
-/** Asks why, before something is rejected, sent back or cancelled. */
+/** Asks why, before something is rejected or cancelled. */
 export function ReasonDialog({
   placeholder,
   onConfirm,
   children,
   ...dialog
 }: ReasonDialogProps): ReactElement {
-  const { t } = useTranslation();
-  const form = useForm({ defaultValues: { reason: '' } });
-  const submit = submitter(form, async ({ reason }) => {
+  const { field, submit, isSubmitting } = useReasonForm(placeholder, async (reason) => {
     await onConfirm(reason);
-    form.reset();
     dialog.onClose();
   });
   return (
-    <ConfirmDialog destructive loading={form.formState.isSubmitting} onConfirm={submit} {...dialog}>
+    <ConfirmDialog destructive loading={isSubmitting} onConfirm={submit} {...dialog}>
       {children}
-      <FormField
-        multiline
-        control={form.control}
-        name="reason"
-        label={t('common.reason')}
-        placeholder={placeholder}
-        parse={(typed) => parseText(typed, LIMITS.reasonLength)}
-      />
-      <FormError control={form.control} />
+      {field}
     </ConfirmDialog>
   );
 }

@@ -59,10 +59,12 @@ export function TextField({
           cursorColor={theme.link}
           maxFontSizeMultiplier={2}
           textAlignVertical={input.multiline ? 'top' : 'center'}
+          // A long text grows its box: iOS does not lift one that scrolls above the keyboard.
+          scrollEnabled={!input.multiline}
           // The size comes without a line height, which pushes a one-line input off centre on iOS.
           className={cn(
             'min-w-0 flex-1 self-stretch px-3 py-2 font-normal text-[16px] text-foreground web:outline-none',
-            input.multiline && 'min-h-28',
+            input.multiline && 'min-h-28 web:[field-sizing:content]',
             inputClassName,
           )}
           style={[

@@ -5,6 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
 import { failureOf } from '../../lib/failure';
+import { announce } from '../../lib/use-announcement';
 import { Button } from './button';
 import { Card } from './card';
 import { IconTile } from './icon';
@@ -30,6 +31,7 @@ function show({ icon, tone, title, text, action }: Toast): void {
     action?.onPress();
   }
 
+  announce(title, text);
   presentToast(
     id,
     <Card aria-live="polite" className="mx-4 flex-row items-center p-3" style={RAISED}>

@@ -1,3 +1,4 @@
+import type { Approval } from '@chalet/core/wire/units';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,9 +19,9 @@ export function ApprovalsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const approvals = useApprovalsInfiniteQuery();
-  const [openId, setOpenId] = useState<string | null>(null);
+  const [opened, setOpened] = useState<Approval | null>(null);
   // Looked up each time, so that the agent sees what the owner edits meanwhile.
-  const open = itemsOf(approvals.currentData).find(({ id }) => id === openId);
+  const listed = itemsOf(approvals.currentData).find(({ id }) => id === opened?.id);
 
   return (
     <Screen title={t('common.places.Approvals')} scroll={false} width="wide">
@@ -28,7 +29,7 @@ export function ApprovalsScreen(): ReactElement {
         grid
         query={approvals}
         renderItem={({ id, unit, group }) => (
-          <Card className="grow justify-between" onPress={() => setOpenId(id)}>
+          <Card className="grow justify-between" onPress={() => setOpened({ id, unit, group })}>
             <UnitLine unit={{ ...unit, photo: unit.photos[0] ?? null }} />
             <View className="flex-row items-center gap-3 border-t border-border pt-3">
               <Captioned label={group.legalName} hint={format.ago(unit.createdAt)} />
@@ -47,7 +48,13 @@ export function ApprovalsScreen(): ReactElement {
           />
         }
       />
-      {open && <ApprovalDialog approval={open} onClose={() => setOpenId(null)} />}
+      {opened && (
+        <ApprovalDialog
+          approval={listed ?? opened}
+          isWaiting={listed !== undefined}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -84,6 +84,7 @@ export const ownerTools: Translation<typeof english> = {
     sendBackTitle: 'ما المطلوب تعديله؟',
     reasonExample: 'مثال: أضف صورًا واضحة للمسبح',
     sentBack: 'أُعيدت الوحدة إلى المالك',
+    gone: 'هذه الوحدة لم تعد بانتظار الاعتماد.',
     newOwner: 'مالك جديد',
     verifiesOwner: 'اعتماد هذه الوحدة يوثّق مالكها أيضًا.',
     noPhotos: 'لم يضف المالك أي صورة.',

@@ -82,6 +82,7 @@ export const ownerTools = {
     sendBackTitle: 'What should the owner change?',
     reasonExample: 'For example: add clear photos of the pool',
     sentBack: 'Sent back to the owner',
+    gone: 'This unit is no longer waiting for approval.',
     newOwner: 'New owner',
     verifiesOwner: 'Approving this unit also verifies its owner.',
     noPhotos: 'The owner added no photos.',
