@@ -3,6 +3,7 @@ import { signInAgent, signInCustomer } from '../server/test/support/accounts';
 import { raiseTicket, say, storyOf } from '../server/test/support/tickets';
 import { bubbles, messageBox, restartWithDraft, sendButton, write } from './support/conversation';
 import { expect, test } from './support/fixtures';
+import { expectLeftToRight } from './support/reading-order';
 
 async function openTicket(server, openApp, options?) {
   const [customer, agent] = [await signInCustomer(server), await signInAgent(server)];
@@ -158,26 +159,14 @@ test('a phone, a time range and a reference keep their order inside Arabic', asy
   );
   const sentence = bubbles(page).getByText('اتصل على');
 
-  const leftEdges = (...parts: string[]) =>
-    sentence.evaluate((element, parts) => {
-      const range = element.ownerDocument.createRange();
-      return parts.map((part) => {
-        const at = element.textContent.indexOf(part);
-        range.setStart(element.firstChild, at);
-        range.setEnd(element.firstChild, at + part.length);
-        return range.getBoundingClientRect().left;
-      });
-    }, parts);
-
-  for (const leftToRight of [
+  for (const parts of [
     ['+', '966551234567'],
     ['055', '765', '4321'],
     ['18:00', '–', '20:00'],
     ['73', 'BK', '48'],
     ['بين', 'اتصل'],
   ]) {
-    const edges = await leftEdges(...leftToRight);
-    expect(edges, leftToRight.join(' ')).toEqual([...edges].sort((a, b) => a - b));
+    await expectLeftToRight(sentence, parts);
   }
 });
 

@@ -4,6 +4,7 @@ import { ok } from '../server/test/support/client';
 import { unitOnSale } from '../server/test/support/units';
 import { seriousFaults } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { expectLeftToRight } from './support/reading-order';
 
 test('a notification arrives as a banner that opens its booking', async ({ server, openApp }) => {
   const customer = await signInCustomer(server);
@@ -62,4 +63,14 @@ test('times read right on a device whose clock is wrong', async ({ server, openA
   const page = await openApp(customer, '/notifications');
 
   await expect(page.getByRole('button', { name: 'Booking confirmed' })).toContainText('20 min ago');
+});
+
+test('an Arabic reply keeps its order in an English list', async ({ server, openApp }) => {
+  const customer = await signInCustomer(server);
+  const { agent } = await unitOnSale(server);
+  const ticket = ok(await customer.post('/threads', { kind: 'ticket', text: 'When?' }));
+  ok(await agent.post(`/threads/${ticket.id}/messages`, { text: 'الموعد 18:00–20:00 اليوم!' }));
+  const page = await openApp(customer, '/notifications');
+
+  await expectLeftToRight(page.getByText('الموعد'), ['!', 'اليوم', '18:00', '20:00', 'الموعد']);
 });

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { getLastNotificationResponse } from 'expo-notifications';
-import { Platform, processColor, StyleSheet } from 'react-native';
+import { Modal, Platform, processColor, StyleSheet } from 'react-native';
 import { FONTS, THEMES } from '../src/config/branding';
 import { http } from '../src/lib/http';
 import { openApp, scene, visit } from './support/app';
@@ -89,11 +89,36 @@ test('Arabic mirrors the layout at once, with no restart', async () => {
   ).not.toHaveLength(0);
 });
 
-test('a push that started the app opens the notification list', async () => {
-  getLastNotificationResponse.mockReturnValueOnce({});
+test.each([
+  ['what it is about', { kind: 'ticket', id: ticket.id }, 'The gate is locked'],
+  ['the list if it names nothing', {}, 'Booking confirmed'],
+])('a push that started the app opens %s', async (_name, data, expected) => {
+  const request = Platform.select({
+    ios: { content: { data: null }, trigger: { payload: { aps: {}, ...data } } },
+    android: { content: { data }, trigger: {} },
+  });
+  getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
   await openApp(customer);
 
-  await shows('Booking confirmed');
+  await shows(expected);
+});
+
+test('sending a unit back never stacks two dialogs, which would freeze an iPhone', async () => {
+  const name = `Draft on ${Platform.OS}`;
+  await http.post(
+    '/units',
+    { ...unit, name },
+    { headers: { Authorization: `Bearer ${owner.token}` } },
+  );
+  await openApp(agent);
+  await press(/Approvals/, 'tab');
+  await press(new RegExp(name));
+  await press('Send back');
+  await fill('Reason', 'Add photos');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+
+  await press('Send back');
+  await shows('Sent back to the owner');
 });
 
 test('a lost connection is shown, and so is its return', async () => {

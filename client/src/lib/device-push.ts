@@ -7,8 +7,8 @@ type Stop = () => void;
 export interface DevicePush {
   /** Reports the device's own APNs or FCM token once allowed to, and again when it changes. */
   watchToken: (channelName: string, report: (token: string) => void) => Stop | undefined;
-  /** Reports each tap on a push, including one that started the app. */
-  watchTaps: (report: () => void) => Stop | undefined;
+  /** Reports the data of each push that is tapped, including one that started the app. */
+  watchTaps: (report: (data: Record<string, unknown>) => void) => Stop | undefined;
 }
 
 async function askPermission(channelName: string): Promise<boolean> {
@@ -35,11 +35,14 @@ export const devicePush: DevicePush = {
   },
 
   watchTaps(report) {
-    function handle(): void {
+    function handle({ notification: { request } }: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      report();
+      // FCM's data comes with the content, and the keys beside APNs's `aps` with the trigger.
+      const { payload } = Object(request.trigger) as Notifications.PushNotificationTrigger;
+      report({ ...payload, ...request.content.data });
     }
-    if (Notifications.getLastNotificationResponse()) handle();
+    const launch = Notifications.getLastNotificationResponse();
+    if (launch) handle(launch);
     const taps = Notifications.addNotificationResponseReceivedListener(handle);
     return () => taps.remove();
   },

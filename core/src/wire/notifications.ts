@@ -1,8 +1,10 @@
 import type { Instant } from '../riyadh-time';
 
+export const TARGET_KINDS = ['booking', 'ticket', 'inquiry', 'unit', 'wallet'] as const;
+
 /** The record that a notification opens. */
 export interface NotificationTarget {
-  kind: 'booking' | 'ticket' | 'inquiry' | 'unit' | 'wallet' | 'group';
+  kind: (typeof TARGET_KINDS)[number];
   id: string;
 }
 

@@ -2,6 +2,7 @@ import type { ActivityEvent } from '@chalet/core/wire/activity';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
+import { keepOrder } from '../../i18n/keep-order';
 import { Text } from '../ui/text';
 import { RailStep } from './rail-step';
 
@@ -14,7 +15,7 @@ export function BookingTimeline({ events }: { events: ActivityEvent[] }): ReactE
         const last = index === events.length - 1;
         return (
           <RailStep key={event.id} last={last} color={last ? 'link' : 'outline'}>
-            <Text variant="small">{event.text}</Text>
+            <Text variant="small">{keepOrder(event.text)}</Text>
             <Text variant="caption">{format.dateTime(event.at)}</Text>
           </RailStep>
         );

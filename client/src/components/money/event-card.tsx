@@ -1,6 +1,7 @@
 import type { ActivityEvent } from '@chalet/core/wire/activity';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../i18n/format';
+import { keepOrder } from '../../i18n/keep-order';
 import { PLACE_ICONS } from '../../navigation/place-icons';
 import { useGo } from '../../navigation/use-go';
 import { useRole } from '../../store/hooks';
@@ -27,7 +28,7 @@ export function EventCard({ event }: { event: ActivityEvent }): ReactElement {
       when={format.time(event.at)}
       onPress={link ? () => go(link.name, link.params) : undefined}
     >
-      <Text variant="small">{text}</Text>
+      <Text variant="small">{keepOrder(text)}</Text>
       {amount && !text.includes(format.money(amount)) && (
         <Money amount={amount} variant="small" className="font-bold" />
       )}

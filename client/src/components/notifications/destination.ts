@@ -26,12 +26,10 @@ export function destinationOf(
       ...conversations,
       booking: { name: 'VerifyPayment', params: { bookingId: id } },
       unit: { name: 'OwnerUnits' },
-      group: { name: 'GroupProfile' },
     },
     agent: {
       ticket: { name: 'Case', params: { threadId: id } },
       unit: { name: 'Approvals' },
-      group: { name: 'Approvals' },
     },
   };
   return byRole[role][kind];

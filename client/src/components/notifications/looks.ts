@@ -12,5 +12,4 @@ export const NOTIFICATION_LOOKS: Record<
   inquiry: { icon: PLACE_ICONS.Inquiries, tone: 'info' },
   unit: { icon: PLACE_ICONS.OwnerUnits, tone: 'warning' },
   wallet: { icon: PLACE_ICONS.Wallet, tone: 'success' },
-  group: { icon: PLACE_ICONS.GroupProfile, tone: 'primary' },
 };

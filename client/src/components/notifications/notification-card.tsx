@@ -7,6 +7,7 @@ import { Card } from '../ui/card';
 import { IconTile } from '../ui/icon';
 import { Pill } from '../ui/pill';
 import { Text } from '../ui/text';
+import { bodyOf } from './body';
 import { NOTIFICATION_LOOKS } from './looks';
 
 interface NotificationCardProps {
@@ -17,7 +18,7 @@ interface NotificationCardProps {
 export function NotificationCard({ notification, onPress }: NotificationCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { target, title, body, readAt, createdAt } = notification;
+  const { target, title, readAt, createdAt } = notification;
   const { icon, tone } = NOTIFICATION_LOOKS[target.kind];
 
   return (
@@ -30,7 +31,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           </Text>
           {!readAt && <Pill tone="primary" label={t('account.notifications.new')} />}
         </View>
-        <Text variant="label">{body}</Text>
+        <Text variant="label">{bodyOf(notification)}</Text>
         <Text variant="caption">{format.ago(createdAt)}</Text>
       </View>
     </Card>

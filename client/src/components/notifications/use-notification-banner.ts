@@ -10,6 +10,7 @@ import {
 } from '../../store/notifications/endpoints';
 import { toast } from '../ui/toast';
 import { dismissToast } from '../ui/toast-host';
+import { bodyOf } from './body';
 import { NOTIFICATION_LOOKS } from './looks';
 import { useOpenNotification } from './use-open-notification';
 
@@ -23,14 +24,14 @@ export function useNotificationBanner(): void {
   const previous = useRef(latest);
 
   const announce = useEffectEvent((notification: Notification) => {
-    const { id, target, title, body } = notification;
+    const { id, target, title } = notification;
     if (target.kind === 'unit') dispatch(api.util.invalidateTags(['Unit']));
     const screen = navigationRef.getCurrentRoute();
     if (screen?.name === 'Notifications') return;
     if (Object.values(screen?.params ?? {}).includes(target.id))
       return void markRead({ ids: [id] });
     const action = { label: t('common.open'), onPress: (): void => open(notification) };
-    toast.show({ ...NOTIFICATION_LOOKS[target.kind], title, text: body, action });
+    toast.show({ ...NOTIFICATION_LOOKS[target.kind], title, text: bodyOf(notification), action });
   });
 
   useEffect(() => {
