@@ -21,6 +21,8 @@ CREATE TABLE units (
   base_price bigint NOT NULL CHECK (base_price > 0),
   area_m2 integer NOT NULL CHECK (area_m2 > 0),
   capacity integer NOT NULL CHECK (capacity > 0),
+  -- The most percent that it has ever had off. A search reads its offers only if that could matter.
+  deepest_offer integer NOT NULL DEFAULT 0,
   star_total integer NOT NULL DEFAULT 0,
   rating_count integer NOT NULL DEFAULT 0,
   rating_avg double precision NOT NULL
@@ -82,6 +84,16 @@ CREATE INDEX offers_of_unit ON offers (unit_id, percent_off DESC, id)
   INCLUDE (starts_on, ends_on, reduced_price);
 CREATE INDEX offers_cheapest ON offers (reduced_price, unit_id, ends_on, starts_on);
 CREATE INDEX offers_city_cheapest ON offers (city, reduced_price, unit_id, ends_on, starts_on);
+
+CREATE FUNCTION note_deepest_offer() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE units SET deepest_offer = NEW.percent_off
+  WHERE id = NEW.unit_id AND deepest_offer < NEW.percent_off;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER offers_deepen AFTER INSERT OR UPDATE OF percent_off ON offers
+  FOR EACH ROW EXECUTE FUNCTION note_deepest_offer();
 
 -- News for every customer, sent in order of their ids. sent_up_to is the last one reached.
 CREATE TABLE broadcasts (

@@ -85,11 +85,11 @@ test('a ticket is found by reference, phone, name or words, however they are typ
     `\u2066${arabicDigits(ticket.reference.slice(2))}\u2069`,
     booking.reference,
     ...['0551234567', '551234567', '+966 55 123 4567', '00966551234567', '٠٥٥١٢٣٤٥٦٧'],
-    ...['اسامه', 'استراحه الامل', 'مسبح مغلقه', 'REFUND', '100%', '%', 'pl'],
+    ...['اسامه', 'استراحه الامل', 'مسبح مغلقه', 'REFUND', '100%', '%', 'pl', 're pl', 'اس'],
   ]) {
     expect([q, await queue({ q })]).toEqual([q, [ticket.id]]);
   }
-  for (const q of ['_', '\\', "'; --", 'refund tomorrow', 'fu'])
+  for (const q of ['_', '\\', "'; --", 'refund tomorrow', 'fu', 'fu pl'])
     expect([q, await queue({ q })]).toEqual([q, []]);
 
   await onThread(agent, ticket, 'resolve');

@@ -94,6 +94,18 @@ test('one owner’s units are found by their group', async () => {
   expect(await found(`ownerGroupId=${units.hall.ownerGroupId}`)).toBe('hall');
 });
 
+test('an offer that is deepened brings its unit under a lower price, to the halala', async () => {
+  const { unit, owner } = await unitOnSale(server, { basePrice: '100.05' });
+  const offer = await addOffer(owner, unit, 10, '2031-02-10');
+  const idsUpTo = async (maxPrice) =>
+    ok(await server.guest.get('/units', { maxPrice })).items.map(({ id }) => id);
+  expect(await idsUpTo('50.02')).toEqual([]);
+
+  ok(await owner.patch(`/offers/${offer.id}`, { percentOff: 50 }));
+  expect([await idsUpTo('50.01'), await idsUpTo('50.02')]).toEqual([[], [unit.id]]);
+  ok(await owner.delete(`/units/${unit.id}`));
+});
+
 test('the card shows the price of the first date searched', async () => {
   const { items } = ok(await server.guest.get('/units', { q: 'الأمل', from: '2031-02-20' }));
   expect(items).toMatchObject([{ basePrice: '500.00', percentOff: 80, priceFrom: '100.00' }]);

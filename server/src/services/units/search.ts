@@ -43,7 +43,9 @@ function highest(search: Search, day: Day, after?: After): Sql {
   // A range, since BETWEEN would look the offer up twice.
   const priceFits =
     hasOffer || minPrice > 0 || maxPrice < LIMITS.largestAmount
-      ? sql`u.base_price >= ${minPrice} AND ${price} <@ int8range(${minPrice}, ${maxPrice}, '[]')`
+      ? sql`u.base_price >= ${minPrice}
+          AND u.base_price * (100 - u.deepest_offer) / 100 <= ${maxPrice}
+          AND ${price} <@ int8range(${minPrice}, ${maxPrice}, '[]')`
       : sql`true`;
   return sql`
     SELECT ${summaryColumns(day)}, ${key} AS sort_key FROM units u
