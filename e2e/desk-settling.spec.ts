@@ -108,6 +108,9 @@ for (const [decision, state] of Object.entries({ Confirm: 'confirmed', Reject: '
     const page = await openApp(agent);
 
     await button(page, 'Take next').click();
+    await button(page, 'Resolve').click();
+    await expect(dialog(page)).toContainText('receipt is still undecided');
+    await button(dialog(page), 'Close').click();
     await button(page, 'See the receipt and decide it').click();
     const receipt = page.getByRole('group', { name: 'Transfer receipt' });
     await expect(receipt).toContainText(/500\.00 SAR.*FT2704100/);

@@ -12,6 +12,7 @@ import { plainImage } from '../server/test/support/photos';
 import { unitOnSale } from '../server/test/support/units';
 import { seriousFaults } from './support/accessibility';
 import { shown, test, THURSDAY as day } from './support/booking-flow';
+import { addPhotos } from './support/conversation';
 import { expect } from './support/fixtures';
 import { button, heading } from './support/locators';
 
@@ -29,10 +30,7 @@ test('acceptance check 7: a rejected receipt tells the customer and frees the sl
 
   const phone = await openApp(customer, `/bookings/${booking.id}`);
   await press(phone, 'Show bank details');
-  const choosing = phone.waitForEvent('filechooser');
-  await press(phone, 'Add photo');
-  const buffer = await plainImage(600, 900).jpeg().toBuffer();
-  await (await choosing).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+  await addPhotos(phone, await plainImage(600, 900).jpeg().toBuffer());
   await phone.getByRole('textbox', { name: 'Transfer reference' }).fill('FT٢٧٠٤');
   await press(phone, 'Send receipt');
 

@@ -10,6 +10,7 @@ import {
   test,
   THURSDAY,
 } from './support/booking-flow';
+import { addPhotos } from './support/conversation';
 import { expect } from './support/fixtures';
 import { button, heading } from './support/locators';
 
@@ -35,15 +36,7 @@ test('a transfer keeps its hold, photo and reference while app and server restar
   await before.getByRole('textbox', { name: 'Transfer reference' }).fill('FT ٢٧٠٤١');
   await button(before, 'Send receipt').click();
   await expect(before.getByRole('alert')).toHaveText('Add a photo or a screenshot of the receipt.');
-  const chooser = before.waitForEvent('filechooser');
-  await button(before, 'Add photo').click();
-  await (
-    await chooser
-  ).setFiles({
-    name: 'receipt.png',
-    mimeType: 'image/png',
-    buffer: await plainImage().png().toBuffer(),
-  });
+  await addPhotos(before, await plainImage().png().toBuffer());
   await expect(button(before, 'Photo 1 of 1')).toBeVisible();
 
   const stored = () => before.context().storageState();

@@ -1,7 +1,7 @@
 import { add } from 'date-fns/add';
 import { query, sql } from '../../src/config/sql';
 import { reportOverdueReceipts } from '../../src/services/tickets/deadlines';
-import { signInCustomer } from '../support/accounts';
+import { signInAgent, signInCustomer } from '../support/accounts';
 import { act, daysAhead, reread, transferredBooking } from '../support/bookings';
 import { ok } from '../support/client';
 import { startTestServer } from '../support/server';
@@ -130,7 +130,7 @@ describe('a receipt left for 48 hours', () => {
 
   const complaint = async () => (await reread(customer, booking)).complaint;
 
-  test('opens one payment complaint, even if two servers notice, and never again', async () => {
+  test('opens one payment complaint, even if two servers notice', async () => {
     await wait({ hours: 47, minutes: 59 });
     expect(await complaint()).toBeNull();
     server.clock.advance({ minutes: 1 });
@@ -151,6 +151,22 @@ describe('a receipt left for 48 hours', () => {
     await wait({ hours: 48 });
     expect((await threadAs(customer, ticket)).topic).toBe('payment');
     expect(await storyOf(customer, ticket)).toEqual(['The pool is empty', '[receipt_overdue]']);
+  });
+
+  test('comes back a day after its ticket is resolved, until someone decides it', async () => {
+    await wait({ hours: 48 });
+    const agent = await signInAgent(server);
+    const resolveAndWait = async (duration) => {
+      await onThread(agent, await complaint(), 'resolve');
+      await wait(duration);
+      return (await complaint()).status;
+    };
+    expect(await resolveAndWait({ hours: 23, minutes: 59 })).toBe('resolved');
+    await wait({ minutes: 1 });
+    expect(await complaint()).toMatchObject({ status: 'open', turn: 'support' });
+
+    await act(agent, booking, 'confirm');
+    expect(await resolveAndWait({ hours: 48 })).toBe('resolved');
   });
 
   test('opens nothing if it was decided meanwhile', async () => {

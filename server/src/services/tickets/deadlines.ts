@@ -1,3 +1,4 @@
+import { subHours } from 'date-fns/subHours';
 import { now } from '../../config/clock';
 import { sql } from '../../config/sql';
 import { agentsOnShift } from '../accounts/presence';
@@ -9,6 +10,9 @@ import { notifyAbout } from '../threads/notices';
 import { startOrJoin } from '../threads/start';
 import { RECEIPT_OVERDUE } from './notices';
 import { keepOpen } from './progress';
+
+/** Such a receipt holds its slot until it is decided, so resolving its ticket must not bury it. */
+const UNDECIDED_REOPENS_AFTER_HOURS = 24;
 
 /** Raises urgency and notices silence. Any change brings a ticket's clock up to date. */
 export function advanceReplyClocks(stopping?: AbortSignal): Promise<void> {
@@ -50,6 +54,7 @@ export function reportOverdueReceipts(stopping?: AbortSignal): Promise<void> {
     verify_by <= ${now()} AND NOT EXISTS (
       SELECT FROM threads t JOIN messages m ON m.thread_id = t.id
       WHERE t.booking_id = bookings.id AND t.ticket_type = 'complaint'
-        AND m.step ->> 'type' = 'receipt_overdue')`;
+        AND m.step ->> 'type' = 'receipt_overdue'
+        AND (t.status = 'open' OR t.resolved_at > ${subHours(now(), UNDECIDED_REOPENS_AFTER_HOURS)}))`;
   return sweep(sql`bookings`, unreported, reportReceipt, stopping);
 }

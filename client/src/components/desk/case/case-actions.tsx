@@ -45,7 +45,12 @@ export function CaseActions({ file, onMoveOn }: CaseActionsProps): ReactElement 
         <CreditDialog file={file} booking={booking} creditable={creditable} onClose={close} />
       )}
       {dialog === 'resolve' && (
-        <ResolveDialog ticket={thread} onMoveOn={onMoveOn} onClose={close} />
+        <ResolveDialog
+          ticket={thread}
+          hasUndecidedReceipt={Boolean(file.booking?.actions.includes('confirm'))}
+          onMoveOn={onMoveOn}
+          onClose={close}
+        />
       )}
     </>
   );

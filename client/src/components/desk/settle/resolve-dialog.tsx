@@ -16,7 +16,7 @@ import { useReply } from '../../../store/threads/use-reply';
 import { Button } from '../../ui/button';
 import { ChipChoice } from '../../ui/chip';
 import { Dialog } from '../../ui/dialog';
-import { FailureNotice } from '../../ui/notice';
+import { FailureNotice, Notice } from '../../ui/notice';
 import { TextField } from '../../ui/text-field';
 import { toast } from '../../ui/toast';
 import { useTakeNext } from '../queue/use-take-next';
@@ -26,12 +26,18 @@ type Afterwards = 'stay' | 'next';
 
 interface ResolveDialogProps {
   ticket: Thread;
+  hasUndecidedReceipt: boolean;
   onMoveOn: (nextId: string | undefined) => void;
   onClose: () => void;
 }
 
 /** Its closing message is the reply's own draft, so an agent can answer and resolve in one act. */
-export function ResolveDialog({ ticket, onMoveOn, onClose }: ResolveDialogProps): ReactElement {
+export function ResolveDialog({
+  ticket,
+  hasUndecidedReceipt,
+  onMoveOn,
+  onClose,
+}: ResolveDialogProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
@@ -94,6 +100,7 @@ export function ResolveDialog({ ticket, onMoveOn, onClose }: ResolveDialogProps)
 
   return (
     <Dialog title={t('desk.resolve.title')} onClose={onClose} footer={buttons}>
+      {hasUndecidedReceipt && <Notice tone="warning" text={t('desk.resolve.undecided')} />}
       <ChipChoice
         label={t('desk.resolve.outcome')}
         options={OUTCOMES.map((value) => ({ value, label: t(`support.outcomes.${value}`) }))}

@@ -107,6 +107,7 @@ export const desk: Translation<typeof english> = {
     outcome: 'النتيجة',
     message: 'رسالة ختامية',
     held: 'لم تُغلق التذكرة: وصل جديد، اقرأه أولًا.',
+    undecided: 'لم يُبتّ في إيصال التحويل بعد، وما زال العميل ينتظر. أكّده أو ارفضه أولًا.',
     andNext: 'إغلاق واستلام التالية',
   },
   receipt: {

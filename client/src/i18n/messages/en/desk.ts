@@ -107,6 +107,8 @@ export const desk = {
     outcome: 'Outcome',
     message: 'Closing message',
     held: 'Not resolved: something new came in. Read it first.',
+    undecided:
+      'The transfer receipt is still undecided, so the customer is still waiting. Confirm or reject it first.',
     andNext: 'Resolve and next',
   },
   receipt: {
