@@ -1,4 +1,5 @@
-import { act, reread, transferredBooking } from '../server/test/support/bookings';
+import { act, book, reread, transferredBooking } from '../server/test/support/bookings';
+import { ok } from '../server/test/support/client';
 import { plainImage } from '../server/test/support/photos';
 import { IBAN, unitOnSale } from '../server/test/support/units';
 import { seriousFaults } from './support/accessibility';
@@ -80,4 +81,22 @@ test('a rejection arrives live with its reason, beside Report a problem', async 
   ).toBeInViewport();
   await expect(button(page, 'Report a problem')).toBeInViewport();
   await expect(button(page, 'Cancel booking')).toBeHidden();
+});
+
+test('a bank that the owner left unnamed gets no empty line', async ({
+  server,
+  customer,
+  visit,
+}) => {
+  const { unit, owner } = await unitOnSale(server);
+  ok(await owner.put('/owner/group', { legalName: 'Palm Group', bankName: '' }));
+  const { id } = await act(
+    customer,
+    await book(customer, unit, { day: THURSDAY, method: 'transfer' }),
+    'transfer',
+  );
+  const page = await visit(`/bookings/${id}/transfer`);
+
+  await expect(button(page, 'Copy IBAN')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Copy/ })).toHaveCount(3);
 });

@@ -6,7 +6,7 @@ import { seriousFaults } from './accessibility';
 // The app's package is CommonJS to Node.
 export const requireFromApp = createRequire(new URL('../../client/src/', import.meta.url));
 
-export const MESSAGES = {
+const MESSAGES = {
   ...requireFromApp('./i18n/messages/ar.ts'),
   ...requireFromApp('./i18n/messages/en.ts'),
 };

@@ -4,7 +4,7 @@ import { startTestServer } from '../support/server';
 import { unitOnSale } from '../support/units';
 
 /** A Monday morning in Riyadh, and the Thursday ten days on. */
-export const NOW = '2027-02-01T10:00:00+03:00';
+const NOW = '2027-02-01T10:00:00+03:00';
 export const DAY = '2027-02-11';
 
 /** One server for the file. The function returned winds its clock back and casts new people. */

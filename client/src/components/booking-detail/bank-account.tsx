@@ -21,7 +21,7 @@ export function BankAccount({ bank, amount }: { bank: BankDetails; amount: Money
     },
     { label: t('bookings.transfer.accountName'), value: bank.accountName },
     { label: t('bookings.transfer.bank'), value: bank.bankName },
-  ];
+  ].filter(({ value }) => value !== '');
   return (
     <View>
       {lines.map(({ label, value, shown = value }) => (

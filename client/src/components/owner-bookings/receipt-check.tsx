@@ -48,9 +48,11 @@ export function ReceiptCheck({ booking }: { booking: Booking }): ReactElement | 
         </Detail>
         {bank && (
           <Detail label={t('ownerBookings.receipt.account')}>
-            <Text variant="small" className="font-semibold">
-              {isolate(bank.bankName)}
-            </Text>
+            {!!bank.bankName && (
+              <Text variant="small" className="font-semibold">
+                {isolate(bank.bankName)}
+              </Text>
+            )}
             <Text variant="small">{leftToRight(`SA •••• ${bank.iban.slice(-4)}`)}</Text>
           </Detail>
         )}
