@@ -55,6 +55,10 @@ export function plusMonths(day: Day, months: number): Day {
   return dayOfClock(addMonths(new UTCDateMini(day), months));
 }
 
+export function firstOfMonth(day: Day): Day {
+  return `${day.slice(0, 7)}-01`;
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }

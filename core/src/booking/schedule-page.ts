@@ -1,4 +1,11 @@
-import { daysBetween, plusDays, plusMonths, riyadhDay, type Day } from '../riyadh-time';
+import {
+  daysBetween,
+  firstOfMonth,
+  plusDays,
+  plusMonths,
+  riyadhDay,
+  type Day,
+} from '../riyadh-time';
 import type { Slot } from '../wire/bookings';
 import { MOST_SLOTS } from './period-problems';
 import { lastBookableDay, listedDay, periodOfDay, type DayRange, type Timetable } from './slots';
@@ -37,7 +44,7 @@ export function openingPlace(unit: Timetable, wanted: Day | undefined, now: Date
 
 function shownDays({ view, day }: Place, firstBookable: Day): DayRange {
   if (view === 'month') {
-    const from = `${day.slice(0, 7)}-01`;
+    const from = firstOfMonth(day);
     return { from, to: plusDays(plusMonths(from, 1), -1) };
   }
   const from = plusDays(day, -(daysBetween(firstBookable, day) % 7));

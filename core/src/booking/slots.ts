@@ -4,6 +4,7 @@ import {
   daysBetween,
   eachDay,
   hourNumber,
+  plusDays,
   plusMonths,
   riyadhDay,
   riyadhHour,
@@ -38,6 +39,11 @@ export interface DayRange {
 
 /** `count` is the number of days or hours to charge for. */
 export type PeriodCheck = { ok: true; count: number } | ({ ok: false } & PeriodProblem);
+
+/** The earliest date that can still have a slot: yesterday's hours may run past midnight. */
+export function earliestOpenDay(now: Date): Day {
+  return plusDays(riyadhDay(now), -1);
+}
 
 export function lastBookableDay(now: Date): Day {
   return plusMonths(riyadhDay(now), HORIZON_MONTHS);

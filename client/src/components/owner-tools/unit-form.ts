@@ -1,8 +1,8 @@
+import { earliestOpenDay } from '@chalet/core/booking/slots';
 import type { City } from '@chalet/core/cities';
 import { parseCity } from '@chalet/core/input/city';
 import { UNIT_FIELDS } from '@chalet/core/input/unit';
 import { toMoney } from '@chalet/core/money';
-import { plusDays, riyadhDay } from '@chalet/core/riyadh-time';
 import { DEFAULT_HOURS } from '@chalet/core/units/hours';
 import type { CancelTier, Unit, UnitRequest } from '@chalet/core/wire/units';
 import type { UseFormReturn } from 'react-hook-form';
@@ -48,8 +48,7 @@ export const NEW_UNIT: UnitValues = {
 export function toValues(unit: Unit): UnitValues {
   const { category, name, description, city, address, amenities, photos } = unit;
   const { basePrice, opensAt, closesAt, policyText } = unit;
-  // Yesterday's blackout still closes a pitch's hours after midnight.
-  const yesterday = plusDays(riyadhDay(now()), -1);
+  const earliest = earliestOpenDay(now());
   return {
     ...{ category, name, description, city, address, amenities, photos },
     ...{ basePrice, opensAt, closesAt, policyText },
@@ -61,7 +60,7 @@ export function toValues(unit: Unit): UnitValues {
       hoursBefore: String(tier.hoursBefore),
       refundPercent: String(tier.refundPercent),
     })),
-    blackoutDates: unit.blackoutDates.filter((day) => day >= yesterday),
+    blackoutDates: unit.blackoutDates.filter((day) => day >= earliest),
   };
 }
 

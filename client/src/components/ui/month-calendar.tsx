@@ -1,4 +1,4 @@
-import { plusMonths, type Day } from '@chalet/core/riyadh-time';
+import { firstOfMonth, plusMonths, type Day } from '@chalet/core/riyadh-time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
@@ -24,10 +24,6 @@ function Cell({ date }: { date?: { dateString: Day } }): ReactElement {
 const NoHeader = (): null => null;
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 2 };
 const GRID_STYLE = { paddingLeft: 0, paddingRight: 0 };
-
-function firstOfMonth(day: Day): Day {
-  return `${day.slice(0, 7)}-01`;
-}
 
 interface MonthCalendarProps {
   /** Any day of the month to show. */

@@ -1,5 +1,5 @@
-import { lastBookableDay } from '@chalet/core/booking/slots';
-import { atRiyadhHour, daysBetween, eachDay, riyadhDay, type Day } from '@chalet/core/riyadh-time';
+import { earliestOpenDay, lastBookableDay } from '@chalet/core/booking/slots';
+import { atRiyadhHour, eachDay, type Day } from '@chalet/core/riyadh-time';
 import { millisecondsInHour } from 'date-fns/constants';
 import { sql, unplanned, type Sql } from '../../config/sql';
 import { takesItsSlot } from '../bookings/taken-sql';
@@ -14,8 +14,7 @@ const CLOSES = sql`
  * hall, and any one hour for a pitch.
  */
 export function freeOnEveryDateSql(from: Day, to: Day, at: Date): Sql {
-  // Yesterday evening's hours can run past midnight.
-  if (daysBetween(from, riyadhDay(at)) > 1 || to > lastBookableDay(at)) return sql`false`;
+  if (from < earliestOpenDay(at) || to > lastBookableDay(at)) return sql`false`;
   const days = eachDay(from, to);
   const midnights = days.map((day) => atRiyadhHour(day, 0));
   const midnight = (day: Day): Sql => sql`${atRiyadhHour(day, 0)}::timestamptz`;
